@@ -105,5 +105,14 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
     },
   },
+  {
+    // `require` is the only synchronous way to load a module lazily, and it is untyped.
+    files: ['src/lib/i18n/*Loaders.ts'],
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+    },
+  },
   LAYERS.map(restrictLayerImports),
 ]);

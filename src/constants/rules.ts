@@ -44,6 +44,8 @@ export const MAX_BAR_COUNT = 300;
 /** Delayed feeds still carry a live price for this long after the close. */
 export const COMPLETION_DELAY_MINUTES = 20;
 
+export const REBASE_VALUE = 100;
+
 export const CHART_RANGES = ['1M', '3M', '6M', '1Y'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
