@@ -1,0 +1,103 @@
+import { selectionAsync } from 'expo-haptics';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Crosshair } from '@/hooks/useCrosshair';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { ChartGeometry } from '@/lib/charts/geometry';
+import { getItem } from '@/lib/collections';
+import { ChartDot } from './ChartDot';
+
+interface CrosshairOverlayProps {
+  chartId: string;
+  crosshair: Crosshair;
+  geometry: ChartGeometry;
+}
+
+/** A drag belongs to the crosshair when it moves this far sideways before it moves this far down. */
+const ACTIVATION_DISTANCE = 6;
+const SCROLL_DISTANCE = 10;
+
+/**
+ * Tracks a drag and draws the crosshair on the UI thread. It is a sibling of the Svg, which Android
+ * would redraw whole on any change. Its worklets capture only numbers, arrays and shared values.
+ */
+export function CrosshairOverlay({
+  chartId,
+  crosshair: { sharedIndex, indexStore },
+  geometry: { xPositions, yPositions },
+}: CrosshairOverlayProps) {
+  const styles = useStyles();
+  const lastIndex = xPositions.length - 1;
+  const firstX = getItem(xPositions, 0);
+  const spanWidth = Math.max(1, getItem(xPositions, -1) - firstX);
+
+  const panGesture = useMemo(() => {
+    function publishIndex(index: number | null) {
+      indexStore.setState(index);
+      if (index !== null) void selectionAsync();
+    }
+
+    function selectIndex(index: number | null) {
+      'worklet';
+      if (index === sharedIndex.get()) return;
+      sharedIndex.set(index);
+      scheduleOnRN(publishIndex, index);
+    }
+
+    function selectNearestIndex({ x }: { x: number }) {
+      'worklet';
+      const ratio = Math.min(Math.max((x - firstX) / spanWidth, 0), 1);
+      selectIndex(Math.round(ratio * lastIndex));
+    }
+
+    return Gesture.Pan()
+      .withTestId(`${chartId}-pan`)
+      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
+      .onStart(selectNearestIndex)
+      .onUpdate(selectNearestIndex)
+      .onFinalize(() => selectIndex(null));
+  }, [chartId, firstX, spanWidth, lastIndex, sharedIndex, indexStore]);
+
+  const lineStyle = useAnimatedStyle(() => {
+    const index = sharedIndex.get();
+    return {
+      opacity: index === null ? 0 : 1,
+      transform: [{ translateX: xPositions[index ?? lastIndex] ?? 0 }],
+    };
+  });
+  const dotStyle = useAnimatedStyle(() => {
+    const index = sharedIndex.get() ?? lastIndex;
+    const y = yPositions[index] ?? null;
+    return {
+      opacity: y === null ? 0 : 1,
+      transform: [{ translateX: xPositions[index] ?? 0 }, { translateY: y ?? 0 }],
+    };
+  });
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View style={StyleSheet.absoluteFill}>
+        <Animated.View testID="crosshair-line" style={[styles.line, lineStyle]} />
+        <Animated.View style={[styles.dotOrigin, dotStyle]}>
+          <ChartDot />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -0.5,
+    width: 1,
+    backgroundColor: colors.textSecondary,
+  },
+  dotOrigin: { position: 'absolute', top: 0, left: 0, width: 1, height: 1 },
+}));
