@@ -1,0 +1,33 @@
+import type { Instrument } from '@/constants/instruments';
+import type { FixtureName } from './fixtures/fixtures';
+
+/** The state of the simulated world. Every fake reads it on each call. */
+export interface Scenario {
+  fixture: FixtureName;
+  /** How the source answers for `faultTarget`. Every other symbol is fresh. */
+  sourceFault: 'none' | 'stale' | 'tooOld' | 'timeout' | 'refusal';
+  /** `yields` is both `getYield` calls, without the fallback instrument. */
+  faultTarget: 'all' | 'yields' | Instrument;
+  hasEndpoint: boolean;
+  isOnline: boolean;
+  /** An ISO 8601 instant at which the clock stands still, or null for the system clock. */
+  fixedInstant: string | null;
+  latencyMs: number;
+  billing: 'succeed' | 'cancel' | 'fail' | 'refund' | 'unreachable' | 'unavailable';
+  /** The store's own record of the purchase, which outlives the app's storage. */
+  isProOwned: boolean;
+  ad: 'placeholder' | 'fail';
+}
+
+export const DEFAULT_SCENARIO: Scenario = {
+  fixture: 'Fair',
+  sourceFault: 'none',
+  faultTarget: 'all',
+  hasEndpoint: true,
+  isOnline: true,
+  fixedInstant: null,
+  latencyMs: 500,
+  billing: 'succeed',
+  isProOwned: false,
+  ad: 'placeholder',
+};
