@@ -30,6 +30,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'logic',
       testEnvironment: 'node',
+      transform: { '\\.(ts|m?js)$': 'babel-jest' },
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
     },
     createPlatformProject('ios'),

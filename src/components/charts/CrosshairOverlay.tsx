@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import type { Crosshair } from '@/hooks/useCrosshair';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { ChartGeometry } from '@/lib/charts/geometry';
 import { getItem } from '@/lib/collections';
+import { playSelectionHaptic } from '@/services/haptics';
 import { ChartDot } from './ChartDot';
 
 interface CrosshairOverlayProps {
@@ -37,7 +37,7 @@ export function CrosshairOverlay({
   const panGesture = useMemo(() => {
     function publishIndex(index: number | null) {
       indexStore.setState(index);
-      if (index !== null) void selectionAsync();
+      if (index !== null) playSelectionHaptic();
     }
 
     function selectIndex(index: number | null) {

@@ -26,6 +26,8 @@ export interface InteractiveChartProps {
 
 /** The same in every panel, so that the crosshair lines up across them. */
 const VALUE_AXIS_WIDTH = 38;
+/** Fits the tallest line of a system font. */
+const DATE_AXIS_HEIGHT = 22;
 const TABLET_HEIGHT_RATIO = 1.4;
 
 /** A chart with its axes and crosshair. It does not re-render while the crosshair moves. */
@@ -54,7 +56,7 @@ export const InteractiveChart = memo(function InteractiveChart({
   const tickDigits = getTickFractionDigits(geometry.ticks);
 
   return (
-    <LeftToRightView style={hasDateAxis && { paddingBottom: labelHeight + SPACING.xs }}>
+    <LeftToRightView style={hasDateAxis && { paddingBottom: DATE_AXIS_HEIGHT * labelScale }}>
       <View style={{ width: plotWidth, height: plotHeight }}>
         <Chart spec={spec} geometry={geometry} />
         <CrosshairOverlay chartId={chartId} crosshair={crosshair} geometry={geometry} />

@@ -1,7 +1,7 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { SPACING } from '@/constants/layout';
+import { playSelectionHaptic } from '@/services/haptics';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -26,7 +26,7 @@ const HIT_SLOP = { top: SPACING.xs, bottom: SPACING.xs };
 export function RadioOption({ label, isSelected, onSelect, style, children }: RadioOptionProps) {
   function handlePress() {
     if (isSelected) return;
-    void selectionAsync();
+    playSelectionHaptic();
     onSelect();
   }
 
