@@ -6,5 +6,4 @@ import { createExpoConfig } from '../app.config';
 export default {
   ...createExpoConfig('../assets'),
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/images/splash.png' },
 } satisfies ExpoConfig;

@@ -16,7 +16,8 @@ export interface Scenario {
   billing: 'succeed' | 'cancel' | 'fail' | 'refund' | 'unreachable' | 'unavailable';
   /** The store's own record of the purchase, which outlives the app's storage. */
   isProOwned: boolean;
-  ad: 'placeholder' | 'fail';
+  /** `throw` raises a render error, to show the error screen. */
+  ad: 'placeholder' | 'fail' | 'throw';
 }
 
 export const DEFAULT_SCENARIO: Scenario = {

@@ -20,6 +20,7 @@ export function createFakeAdBanner(scenario: StoreApi<Scenario>): AdBanner {
       return () => clearTimeout(timer);
     }, [reportOutcome, latencyMs]);
 
+    if (ad === 'throw') throw new Error('simulated render error in the ad banner');
     return (
       <View style={styles.banner}>
         <Caption align="center">{t('common.advertisement')}</Caption>

@@ -41,7 +41,7 @@ export function ScenarioPanel() {
       />
       <OptionGroup
         title="Ad"
-        options={{ Placeholder: 'placeholder', Fails: 'fail' }}
+        options={{ Placeholder: 'placeholder', Fails: 'fail', Throws: 'throw' }}
         selectedValue={scenario.ad}
         onSelect={(ad) => scenarioStore.setState({ ad })}
       />

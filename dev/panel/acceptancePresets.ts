@@ -3,13 +3,14 @@ import { DEFAULT_SCENARIO, type Scenario } from '../scenario';
 import { scenarioStore } from '../scenarioStore';
 
 function applyScenario(changes: Partial<Scenario> = {}) {
-  relaunchWithEmptyCache({ ...DEFAULT_SCENARIO, ...changes });
+  const { fixedInstant, latencyMs } = scenarioStore.getState();
+  relaunchWithEmptyCache({ ...DEFAULT_SCENARIO, fixedInstant, latencyMs, ...changes });
 }
 
 /** Each preset sets up the starting state of one acceptance check. */
 export const ACCEPTANCE_PRESETS: Record<string, () => void> = {
   '1 Fresh install': () => {
-    scenarioStore.setState(DEFAULT_SCENARIO);
+    applyScenario();
     resetStorage();
   },
   '2 Lights': () => applyScenario({ fixture: 'lights' }),

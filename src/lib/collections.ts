@@ -18,13 +18,13 @@ export function createRecord<Key extends string, Value>(
 }
 
 /** Caches the result of `compute` for each `key`. */
-export function memoizeByKey<Key, Value extends object>(
+export function memoizeByKey<Key, Value extends object | string>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     let value = cache.get(key);
-    if (!value) {
+    if (value === undefined) {
       value = compute(key);
       cache.set(key, value);
     }

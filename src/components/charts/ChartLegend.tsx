@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { Caption } from '@/components/ui/Caption';
-import { Row } from '@/components/ui/Row';
+import { StyleSheet, Text, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
+import { useTextStyle } from '@/hooks/useTextStyle';
 import { useColors } from '@/hooks/useTheme';
 import type { ChartLine } from '@/lib/charts/chartSpec';
 
@@ -16,13 +15,18 @@ interface ChartLegendProps {
   items: readonly LegendItem[];
 }
 
-/** Screen readers skip the legend, because the chart itself speaks its values. */
+/**
+ * It re-renders on every crosshair step, so it uses host components directly. Screen readers skip it,
+ * because the chart itself speaks its values.
+ */
 export function ChartLegend({ items }: ChartLegendProps) {
   const colors = useColors();
+  const nameStyle = useTextStyle({ variant: 'caption', color: 'textSecondary' });
+  const valueStyle = useTextStyle({ variant: 'caption', weight: 'semibold', isTabular: true });
   return (
-    <Row aria-hidden gap={10} isWrapping>
+    <View aria-hidden style={styles.legend}>
       {items.map(({ name, valueText, line: { color, stroke } }) => (
-        <Row key={name} gap={SPACING.xs}>
+        <View key={name} style={styles.item}>
           <View
             style={[
               styles.swatch,
@@ -30,17 +34,17 @@ export function ChartLegend({ items }: ChartLegendProps) {
               stroke !== 'dashed' && { backgroundColor: colors[color] },
             ]}
           />
-          <Caption>{name}</Caption>
-          <Caption color="text" weight="semibold" isTabular style={styles.value}>
-            {valueText ?? '–'}
-          </Caption>
-        </Row>
+          <Text style={nameStyle}>{name}</Text>
+          <Text style={[valueStyle, styles.value]}>{valueText ?? '–'}</Text>
+        </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: SPACING.xs },
+  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   // Without a background, the two borders form the dashes of a dashed line.
   swatch: { width: 10, height: 3, borderStartWidth: 4, borderEndWidth: 4, borderRadius: 1 },
   value: { flexShrink: 0 },

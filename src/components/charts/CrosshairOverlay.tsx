@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Crosshair } from '@/hooks/useCrosshair';
-import { createThemedStyles } from '@/hooks/useTheme';
 import type { ChartGeometry } from '@/lib/charts/geometry';
 import { getItem } from '@/lib/collections';
 import { playSelectionHaptic } from '@/services/haptics';
-import { ChartDot } from './ChartDot';
+import { useMarkerStyles } from './useMarkerStyles';
 
 interface CrosshairOverlayProps {
   chartId: string;
@@ -27,9 +26,9 @@ const SCROLL_DISTANCE = 10;
 export function CrosshairOverlay({
   chartId,
   crosshair: { sharedIndex, indexStore },
-  geometry: { xPositions, yPositions },
+  geometry: { xPositions, yPositions, height },
 }: CrosshairOverlayProps) {
-  const styles = useStyles();
+  const styles = useMarkerStyles();
   const lastIndex = xPositions.length - 1;
   const firstX = getItem(xPositions, 0);
   const spanWidth = Math.max(1, getItem(xPositions, -1) - firstX);
@@ -81,23 +80,9 @@ export function CrosshairOverlay({
   return (
     <GestureDetector gesture={panGesture}>
       <View style={StyleSheet.absoluteFill}>
-        <Animated.View testID="crosshair-line" style={[styles.line, lineStyle]} />
-        <Animated.View style={[styles.dotOrigin, dotStyle]}>
-          <ChartDot />
-        </Animated.View>
+        <Animated.View testID="crosshair-line" style={[styles.line, { height }, lineStyle]} />
+        <Animated.View style={[styles.dot, dotStyle]} />
       </View>
     </GestureDetector>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  line: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -0.5,
-    width: 1,
-    backgroundColor: colors.textSecondary,
-  },
-  dotOrigin: { position: 'absolute', top: 0, left: 0, width: 1, height: 1 },
-}));

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { RANGE_BAR_COUNTS } from '@/constants/rules';
 import { MAX_AXIS_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
@@ -10,7 +9,7 @@ import { computeDateLabels, getTickFractionDigits } from '@/lib/charts/axisLabel
 import type { ChartSpec } from '@/lib/charts/chartSpec';
 import { computeChartGeometry } from '@/lib/charts/geometry';
 import { getItem } from '@/lib/collections';
-import { AxisLabel } from './AxisLabel';
+import { AxisLabels, type AxisLabel } from './AxisLabels';
 import { Chart } from './Chart';
 import { CrosshairOverlay } from './CrosshairOverlay';
 import { LeftToRightView } from './LeftToRightView';
@@ -55,33 +54,23 @@ export const InteractiveChart = memo(function InteractiveChart({
   const getDateText = (index: number) => formatSessionDate(getItem(dates, index), dateFormat);
   const tickDigits = getTickFractionDigits(geometry.ticks);
 
+  const valueLabels = geometry.ticks.map(({ value, y }): AxisLabel => ({
+    text: formatNumber(value, tickDigits),
+    layout: { position: 'absolute', top: y - labelHeight / 2, right: 0 },
+  }));
+  const datePositions = hasDateAxis
+    ? computeDateLabels(geometry, TEXT_VARIANTS.axis.fontSize * labelScale, getDateText)
+    : [];
+  const dateLabels = datePositions.map(({ text, left, width }): AxisLabel => ({
+    text,
+    layout: { position: 'absolute', top: plotHeight + SPACING.xs, left, minWidth: width },
+  }));
+
   return (
     <LeftToRightView style={hasDateAxis && { paddingBottom: DATE_AXIS_HEIGHT * labelScale }}>
-      <View style={{ width: plotWidth, height: plotHeight }}>
-        <Chart spec={spec} geometry={geometry} />
-        <CrosshairOverlay chartId={chartId} crosshair={crosshair} geometry={geometry} />
-      </View>
-      {geometry.ticks.map(({ value, y }) => (
-        <AxisLabel key={value} style={[styles.valueLabel, { top: y - labelHeight / 2 }]}>
-          {formatNumber(value, tickDigits)}
-        </AxisLabel>
-      ))}
-      {hasDateAxis &&
-        computeDateLabels(geometry, TEXT_VARIANTS.axis.fontSize * labelScale, getDateText).map(
-          ({ text, left, width }, index) => (
-            <AxisLabel
-              key={index}
-              style={[styles.dateLabel, { top: plotHeight + SPACING.xs, left, minWidth: width }]}
-            >
-              {text}
-            </AxisLabel>
-          ),
-        )}
+      <Chart spec={spec} geometry={geometry} />
+      <AxisLabels labels={[...valueLabels, ...dateLabels]} />
+      <CrosshairOverlay chartId={chartId} crosshair={crosshair} geometry={geometry} />
     </LeftToRightView>
   );
-});
-
-const styles = StyleSheet.create({
-  valueLabel: { position: 'absolute', right: 0 },
-  dateLabel: { position: 'absolute' },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AxisLabel } from '@/components/charts/AxisLabel';
+import { AxisLabels } from '@/components/charts/AxisLabels';
 import { LeftToRightView } from '@/components/charts/LeftToRightView';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { RSI_OVERBOUGHT, RSI_OVERSOLD } from '@/constants/rules';
@@ -24,8 +24,12 @@ export function RsiMeter({ rsi }: RsiMeterProps) {
         <View style={[styles.thumb, { left: `${rsi}%` }]} />
       </View>
       <View style={styles.labels}>
-        <AxisLabel style={styles.label}>{formatNumber(RSI_OVERSOLD, 0)}</AxisLabel>
-        <AxisLabel style={styles.label}>{formatNumber(RSI_OVERBOUGHT, 0)}</AxisLabel>
+        <AxisLabels
+          labels={[RSI_OVERSOLD, RSI_OVERBOUGHT].map((bound) => ({
+            text: formatNumber(bound, 0),
+            layout: styles.label,
+          }))}
+        />
       </View>
     </LeftToRightView>
   );

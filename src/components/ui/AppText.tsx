@@ -1,50 +1,17 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
-import type { ColorName } from '@/constants/colors';
-import {
-  FONT_FAMILIES,
-  SYSTEM_FONT_WEIGHTS,
-  TEXT_VARIANTS,
-  type FontWeight,
-  type TextVariant,
-} from '@/constants/typography';
-import { useLocale } from '@/hooks/useLocale';
-import { useColors } from '@/hooks/useTheme';
+import { Text, type TextProps } from 'react-native';
+import { useTextStyle, type TextStyleOptions } from '@/hooks/useTextStyle';
 
-interface AppTextProps extends TextProps {
-  variant?: TextVariant;
-  weight?: FontWeight;
-  color?: ColorName;
-  align?: keyof typeof TEXT_ALIGNMENTS;
-  isTabular?: boolean;
-}
-
-/** On phones `left` means start, and iOS mirrors only an explicit alignment. */
-const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
+type AppTextProps = TextProps & TextStyleOptions;
 
 export function AppText({
-  variant = 'body',
-  weight = TEXT_VARIANTS[variant].weight,
-  color = 'text',
-  align = 'start',
-  isTabular = false,
+  variant,
+  weight,
+  color,
+  align,
+  isTabular,
   style,
   ...textProps
 }: AppTextProps) {
-  const colors = useColors();
-  const { usesSystemFont, direction } = useLocale();
-  const { fontSize, lineHeight, letterSpacing } = TEXT_VARIANTS[variant];
-
-  // A fixed line height clips tall scripts, and `fontWeight` makes Android drop a custom family.
-  const fontStyle: TextStyle = usesSystemFont
-    ? { fontWeight: SYSTEM_FONT_WEIGHTS[weight] }
-    : { fontFamily: FONT_FAMILIES[weight], lineHeight, letterSpacing };
-  const textStyle: TextStyle = {
-    flexShrink: 1,
-    fontSize,
-    fontVariant: isTabular ? ['tabular-nums'] : undefined,
-    color: colors[color],
-    textAlign: TEXT_ALIGNMENTS[align],
-    writingDirection: direction,
-  };
-  return <Text {...textProps} style={[fontStyle, textStyle, style]} />;
+  const textStyle = useTextStyle({ variant, weight, color, align, isTabular });
+  return <Text {...textProps} style={[textStyle, style]} />;
 }

@@ -9,12 +9,14 @@ export const MONDAY = 1;
 export const THURSDAY = 4;
 export const SATURDAY = 6;
 
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const ISO_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const MIN_DAYS_IN_MONTH = 28;
 
 export function isIsoDate(value: unknown): value is IsoDate {
   if (typeof value !== 'string' || !ISO_DATE_PATTERN.test(value)) return false;
+  const day = Number(value.slice(8));
   // Date parsing accepts February 30 and rolls it into March, which changes the day.
-  return new Date(value).getUTCDate() === Number(value.slice(8));
+  return day <= MIN_DAYS_IN_MONTH || new Date(value).getUTCDate() === day;
 }
 
 export function getYear(date: IsoDate): number {

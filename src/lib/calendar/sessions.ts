@@ -1,4 +1,5 @@
 import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
+import { memoizeByKey } from '@/lib/collections';
 import { getYearSchedule, type CalendarId } from './holidays';
 import { getYear, isWeekend, shiftDate, toLocalDate, type IsoDate } from './isoDate';
 
@@ -14,13 +15,21 @@ export function isPublicationDate(date: IsoDate, calendar: CalendarId): boolean 
 
 /** Returns the NYSE session `sessionCount` sessions after `date`, or before it when negative. */
 export function shiftSession(date: IsoDate, sessionCount: number): IsoDate {
+  const getAdjacentSession = sessionCount > 0 ? getNextSession : getPreviousSession;
   let session = date;
-  let remainingCount = Math.abs(sessionCount);
-  while (remainingCount > 0) {
-    session = shiftDate(session, Math.sign(sessionCount));
-    if (isSession(session)) remainingCount -= 1;
+  for (let step = 0; step < Math.abs(sessionCount); step += 1) {
+    session = getAdjacentSession(session);
   }
   return session;
+}
+
+// The verdict history steps over the same dates for each of its sessions.
+const getNextSession = memoizeByKey((date: IsoDate) => findAdjacentSession(date, 1));
+const getPreviousSession = memoizeByKey((date: IsoDate) => findAdjacentSession(date, -1));
+
+function findAdjacentSession(date: IsoDate, direction: 1 | -1): IsoDate {
+  const candidate = shiftDate(date, direction);
+  return isSession(candidate) ? candidate : findAdjacentSession(candidate, direction);
 }
 
 /** Lists the NYSE sessions from `startDate` to `endDate`, both inclusive. */

@@ -9,8 +9,10 @@ export function computeRsi(closes: readonly number[], period: number): Indicator
     const change = close - (closes[index - 1] ?? close);
     // The first `period` changes accumulate into a simple mean; later ones decay the average.
     const decay = index <= period ? 1 : (period - 1) / period;
-    averageGain = averageGain * decay + Math.max(change, 0) / period;
-    averageLoss = averageLoss * decay + Math.max(-change, 0) / period;
+    averageGain *= decay;
+    averageLoss *= decay;
+    if (change > 0) averageGain += change / period;
+    else averageLoss -= change / period;
 
     if (index < period) return null;
     const averageMove = averageGain + averageLoss;
