@@ -1,7 +1,7 @@
 import type { Instrument } from '@/constants/instruments';
 import type { FixtureName } from './fixtures/fixtures';
 
-/** The state of the simulated world. Every fake reads it on each call. */
+/** The configuration of the fakes. Every fake reads it on each call. */
 export interface Scenario {
   fixture: FixtureName;
   /** How the source answers for `faultTarget`. Every other symbol is fresh. */
@@ -10,7 +10,7 @@ export interface Scenario {
   faultTarget: 'all' | 'yields' | Instrument;
   hasEndpoint: boolean;
   isOnline: boolean;
-  /** An ISO 8601 instant at which the clock stands still, or null for the system clock. */
+  /** An ISO 8601 instant at which the clock is fixed, or null for the system clock. */
   fixedInstant: string | null;
   latencyMs: number;
   billing: 'succeed' | 'cancel' | 'fail' | 'refund' | 'unreachable' | 'unavailable';

@@ -42,6 +42,26 @@ for (const [expectedDefect, html] of Object.entries({
   });
 }
 
+test('a sign stays to the left of its number inside Hebrew text', async ({ page }) => {
+  await launchApp(page, { settings: { language: 'he' }, scenario: { fixture: 'narrowBreadth' } });
+
+  const digitOffset = await page
+    .getByText('+2.5')
+    .last()
+    .evaluate(({ firstChild }) => {
+      const text = firstChild as Text;
+      function getCharacterX(character: string) {
+        const range = document.createRange();
+        range.setStart(text, text.data.indexOf(character));
+        range.setEnd(text, text.data.indexOf(character) + 1);
+        return range.getBoundingClientRect().x;
+      }
+      return getCharacterX('2') - getCharacterX('+');
+    });
+
+  expect(digitOffset).toBeGreaterThan(0);
+});
+
 for (const language of LANGUAGES) {
   const messages = MESSAGE_LOADERS[language]();
 

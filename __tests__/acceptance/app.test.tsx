@@ -60,7 +60,7 @@ test('acceptance check 6: a cross 40 sessions ago shows its date and its age', a
   ).toBeOnTheScreen();
 });
 
-test('acceptance check 7: a blocked yield source darkens one gauge and keeps a verdict', async () => {
+test('acceptance check 7: a blocked yield source makes one gauge unavailable and keeps a verdict', async () => {
   await launchApp({ sourceFault: 'refusal', faultTarget: 'yields' });
 
   await pullToRefresh();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { advanceTime, launchApp, pressControl } from '../support/app';
-import { openProSheet, openSheet } from '../support/sheets';
+import { layOutSheet, openProSheet, openSheet, pressInSheet } from '../support/sheets';
 
 // Reanimated reads the device's setting once, when it loads.
 jest.mock('react-native-reanimated', () => ({
@@ -27,9 +27,15 @@ describe.each([
   ['the Dashboard and a Detail', () => pressControl(/^Index Trend/)],
   ['Settings', () => openSheet('Settings')],
   ['the Pro sheet', openProSheet],
-])('in %s', (_, openScreen) => {
+  ['the verdict sheet', () => openSheet(/^Verdict:/)],
+  [
+    'the data-source notes',
+    () => openSheet('Settings').then(() => pressInSheet(/^Data-source notes/)),
+  ],
+  ['the first-launch sheet', layOutSheet, null],
+])('in %s', (_, openScreen, settings) => {
   beforeEach(async () => {
-    await launchApp({ sourceFault: 'refusal', faultTarget: '10Y' });
+    await launchApp({ settings, sourceFault: 'refusal', faultTarget: '10Y' });
     await openScreen();
   });
 

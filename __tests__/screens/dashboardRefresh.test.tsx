@@ -6,6 +6,7 @@ import {
   getRefreshControl,
   launchApp,
   mountApp,
+  pressControl,
   pullToRefresh,
   withinTestId,
 } from '../support/app';
@@ -78,6 +79,26 @@ test.each([
     expect(countRefreshes()).toBe(expectedCount);
   },
 );
+
+test('a return to the foreground repeats a refresh that was suspended in the background', async () => {
+  const device = await launchApp({ sourceFault: 'timeout', faultTarget: '10Y' });
+  changeScenario(device, { sourceFault: 'none', fixedInstant: '2026-10-23T23:30:00Z' });
+
+  returnToForeground();
+  await advanceTime(11_000);
+
+  expect(withinTestId('ten-card').getByText('Falling')).toBeOnTheScreen();
+});
+
+test("a tap on a busy Retry does not open the card's Detail", async () => {
+  await launchApp({ sourceFault: 'timeout', faultTarget: '10Y' });
+  await advanceTime(10_000);
+  await pressControl('Retry');
+
+  await pressControl('Retry');
+
+  expect(screen.queryByTestId('detail')).toBeNull();
+});
 
 test('a failed request is never retried or polled', async () => {
   const { countRefreshes } = await launchWithRefreshCounter();

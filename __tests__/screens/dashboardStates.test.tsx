@@ -107,6 +107,23 @@ test("one unavailable fund leaves the other funds' rows visible", async () => {
   expect(withinTestId('trend-card').getAllByLabelText(/closed at/)).toHaveLength(3);
 });
 
+test('a card names the one fund that makes it unavailable', async () => {
+  await launchApp({ sourceFault: 'refusal', faultTarget: 'RSP' });
+
+  expect(withinTestId('trend-card').getByText('Source unavailable · RSP')).toBeOnTheScreen();
+});
+
+test('one stale fund is dated in its own rows', async () => {
+  await launchApp({ sourceFault: 'stale', faultTarget: 'QQQ' });
+
+  const datedRows = screen.getAllByLabelText(/Stale · As of Wed, Oct 21 close$/);
+
+  expect(datedRows.map((row) => row.props.accessibilityLabel)).toEqual([
+    expect.stringMatching(/^QQQ closed at/),
+    expect.stringMatching(/^QQQ, RSI/),
+  ]);
+});
+
 test('too few bars read "Not enough history"', async () => {
   await launchApp({ fixture: 'shortHistory' });
 

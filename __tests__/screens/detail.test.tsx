@@ -198,6 +198,14 @@ describe('states', () => {
     expect(screen.getByText(/needs closes for RSP/)).toBeOnTheScreen();
   });
 
+  test('an equal-weighted fund that ends earlier is dated on the rebased chart', async () => {
+    await openDetail(/^Index Trend/, { sourceFault: 'tooOld', faultTarget: 'RSP' });
+
+    expect(
+      withinTestId('pair-panel').getByText('RSP · Last saved close Wed, Oct 14'),
+    ).toBeOnTheScreen();
+  });
+
   test('a constant series has an RSI of 50', async () => {
     await openDetail(/^Index Trend/, { fixture: 'constant' });
 

@@ -81,21 +81,24 @@ test('a completed write leaves one record for each series and no journal', () =>
   ).toHaveLength(SERIES_IDS.length);
 });
 
-describe.each(Object.keys(intactRecords))('a corrupt %s record costs no other record', (key) => {
-  test.each([
-    ['truncated', (text) => text.slice(0, text.length / 2)],
-    ['empty', () => ''],
-    ['null', () => 'null'],
-    ['an array', () => '{"version":1,"data":[1]}'],
-    ['another object', () => '{"version":1,"data":{"bars":7}}'],
-    ['of an unknown version', (text) => text.replace('"version":1', '"version":99')],
-  ])('when it is %s', (_, corruptText) => {
-    const storage = createFullStorage();
-    storage.set(key, corruptText(storage.getString(key)));
+describe.each(Object.keys(intactRecords))(
+  'a corrupt %s record leaves the other records intact',
+  (key) => {
+    test.each([
+      ['truncated', (text) => text.slice(0, text.length / 2)],
+      ['empty', () => ''],
+      ['null', () => 'null'],
+      ['an array', () => '{"version":1,"data":[1]}'],
+      ['another object', () => '{"version":1,"data":{"bars":7}}'],
+      ['of an unknown version', (text) => text.replace('"version":1', '"version":99')],
+    ])('when it is %s', (_, corruptText) => {
+      const storage = createFullStorage();
+      storage.set(key, corruptText(storage.getString(key)));
 
-    expect(loadRecords(storage)).toEqual({ ...intactRecords, [key]: defaultRecords[key] });
-  });
-});
+      expect(loadRecords(storage)).toEqual({ ...intactRecords, [key]: defaultRecords[key] });
+    });
+  },
+);
 
 test.each(['{"version":1,"da', '{"version":1,"data":{"SPY":7}}'])(
   'the corrupt journal %s is ignored',

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { withinTestId } from './app';
 
-/** Moves a finger to `x` on a chart and keeps it down. `fireGestureHandler` would also release it. */
+/** Sends a pan update at `x` without ending the gesture, which `fireGestureHandler` would do. */
 export async function dragCrosshair(chartId, x) {
   await act(async () => {
     getByGestureTestId(`${chartId}-pan`).handlers.onUpdate({ x });

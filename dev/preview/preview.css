@@ -12,3 +12,12 @@
 [style*='text-align: right'] {
   text-align: end !important;
 }
+
+/* Android's picker has no border or background. */
+select {
+  border: none;
+  background: none;
+}
+option {
+  color: initial;
+}

@@ -1,3 +1,4 @@
+export const PRESS_DELAY_MS = 70;
 export const PRESS_DURATION_MS = 120;
 export const PRESSED_SCALE = 0.98;
 export const PRESSED_OPACITY = 0.8;

@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import type { IsoDate } from '@/lib/calendar/isoDate';
 import type { Bar } from '@/lib/series/types';
 
-/** One selection for all the panels of a screen. Both copies of the index are null at rest. */
+/** One selection for all the panels of a screen. Both copies of the index are null with no selection. */
 export interface Crosshair {
   dates: readonly IsoDate[];
   /** Positions the line and the dot on the UI thread. */
@@ -13,7 +13,7 @@ export interface Crosshair {
   indexStore: StoreApi<number | null>;
 }
 
-/** The crosshair returns to rest whenever `dates` changes. */
+/** The selection is cleared whenever `dates` changes. */
 export function useCrosshair(dates: readonly IsoDate[]): Crosshair {
   const sharedIndex = useSharedValue<number | null>(null);
   useLayoutEffect(() => sharedIndex.set(null), [dates, sharedIndex]);
@@ -23,7 +23,7 @@ export function useCrosshair(dates: readonly IsoDate[]): Crosshair {
   );
 }
 
-/** Returns the index under the crosshair, or the latest index at rest. */
+/** Returns the index under the crosshair, or the latest index with no selection. */
 export function useSelectedIndex({ dates, indexStore }: Crosshair): number {
   return useStore(indexStore) ?? dates.length - 1;
 }

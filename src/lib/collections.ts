@@ -18,9 +18,7 @@ export function createRecord<Key extends string, Value>(
 }
 
 /** Caches the result of `compute` for each `key`. */
-export function memoizeByKey<Key, Value extends object | string>(
-  compute: (key: Key) => Value,
-): (key: Key) => Value {
+export function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     let value = cache.get(key);

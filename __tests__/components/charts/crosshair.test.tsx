@@ -56,6 +56,8 @@ test('release returns to the latest close', async () => {
 });
 
 test('a cancelled gesture returns to the latest close', async () => {
+  await dragCrosshair('price', 0);
+
   act(() =>
     fireGestureHandler(getByGestureTestId('price-pan'), [
       { state: State.ACTIVE, x: 0 },
@@ -85,7 +87,7 @@ test('a drag across a year re-renders no series path', async () => {
   expect(renderPath).not.toHaveBeenCalled();
 });
 
-test('a vertical drag fails the gesture, so that the page scrolls', () => {
+test('the pan is configured to fail on a vertical offset', () => {
   expect(getByGestureTestId('price-pan').config).toMatchObject({
     activeOffsetXEnd: 6,
     failOffsetYStart: -10,

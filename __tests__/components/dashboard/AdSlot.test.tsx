@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice, launchApp, mountApp } from '../../support/app';
+import { advanceTime, changeScenario, createDevice, launchApp, mountApp } from '../../support/app';
 
 const getAdSlot = () => screen.getByTestId('ad-slot', { includeHiddenElements: true });
 
@@ -10,7 +10,10 @@ test('takes no space before an ad has loaded', () => {
 });
 
 test('takes no space after an ad has failed', async () => {
-  await launchApp({ ad: 'fail' });
+  const device = await launchApp();
+
+  changeScenario(device, { ad: 'fail' });
+  await advanceTime();
 
   expect(getAdSlot()).toHaveStyle({ height: 0 });
 });

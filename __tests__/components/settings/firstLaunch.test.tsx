@@ -42,7 +42,7 @@ test('the sheet does not return after the acknowledgement', async () => {
   expect(screen.queryByTestId('sheet-anchor')).toBeNull();
 });
 
-test('no gesture dismisses the sheet', async () => {
+test('pan-down and backdrop dismissal are disabled', async () => {
   await launchFreshInstall();
 
   expect(screen.UNSAFE_getByType(BottomSheetModal.type).props.enablePanDownToClose).toBe(false);

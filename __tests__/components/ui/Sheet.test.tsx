@@ -1,4 +1,4 @@
-import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { screen } from '@testing-library/react-native';
 import { advanceTime, launchApp } from '../../support/app';
 import { pressHardwareBack, setWindowSize } from '../../support/platform';
@@ -22,6 +22,16 @@ test("Android's back button does not close the first-launch sheet", async () => 
   await advanceTime();
 
   expect(querySheet()).toBeOnTheScreen();
+});
+
+test('a sheet moves to the top of the screen when a rotation leaves it too little height', async () => {
+  await launchApp({ settings: null });
+  await layOutSheet();
+
+  setWindowSize({ width: 844, height: 390 });
+  await layOutSheet();
+
+  expect(screen.UNSAFE_getByType(BottomSheetBackdrop.type).props.animatedPosition.get()).toBe(12);
 });
 
 test('a closed sheet opens again', async () => {

@@ -77,7 +77,7 @@ describe('the 10-second timeout', () => {
   afterEach(() => jest.useRealTimers());
 
   /** Requests a body that receives one byte each second for `seconds`, and then completes. */
-  async function requestDrippingBody(seconds) {
+  async function requestSlowBody(seconds) {
     const { source } = await startSource(async (response) => {
       for (let second = 0; second < seconds; second += 1) {
         await new Promise((resolve) => response.write(' ', resolve));
@@ -88,17 +88,17 @@ describe('the 10-second timeout', () => {
     return source.getYield('10Y');
   }
 
-  test('allows a body that drips for 9 seconds', async () => {
-    expect(await requestDrippingBody(9)).toHaveLength(1);
+  test('allows a body that streams for 9 seconds', async () => {
+    expect(await requestSlowBody(9)).toHaveLength(1);
   });
 
-  test('ends a body that drips for 10 seconds, although it is never idle', async () => {
-    await expect(requestDrippingBody(10)).rejects.toThrow(
+  test('aborts a body that streams for 10 seconds, although it is never idle', async () => {
+    await expect(requestSlowBody(10)).rejects.toThrow(
       'symbol 10Y: timeout: no complete body within 10000 ms',
     );
   });
 
-  test('ends a request that gets no response', async () => {
+  test('aborts a request that gets no response', async () => {
     const { source } = await startSource(() => jest.advanceTimersByTime(10_000));
 
     await expect(source.getYield('10Y')).rejects.toThrow('timeout');

@@ -17,6 +17,7 @@ test.each([
     createBody([{ ...ROW, date: '2026-10-13T23:00:00.000-05:00' }]),
   ],
   ['a time after a space', createBody([{ ...ROW, date: '2026-10-13 16:00:00' }])],
+  ['control characters in the source', JSON.stringify({ source: 'US\n\tTreasury\0', bars: [ROW] })],
   ['a byte order mark and CRLF', `\uFEFF${createBody([ROW])}\r\n`],
 ])('%s gives the clean bars', (_, body) => {
   expect(parseResponse('10Y', body)).toEqual(EXPECTED_BARS);

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useColors } from '@/hooks/useTheme';
@@ -21,12 +21,13 @@ interface ChartLegendProps {
  */
 export function ChartLegend({ items }: ChartLegendProps) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const nameStyle = useTextStyle({ variant: 'caption', color: 'textSecondary' });
   const valueStyle = useTextStyle({ variant: 'caption', weight: 'semibold', isTabular: true });
   return (
     <View aria-hidden style={styles.legend}>
       {items.map(({ name, valueText, line: { color, stroke } }) => (
-        <View key={name} style={styles.item}>
+        <View key={name} style={[styles.item, { gap: SPACING.xs * fontScale }]}>
           <View
             style={[
               styles.swatch,
@@ -44,7 +45,7 @@ export function ChartLegend({ items }: ChartLegendProps) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: SPACING.xs },
-  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
+  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
   // Without a background, the two borders form the dashes of a dashed line.
   swatch: { width: 10, height: 3, borderStartWidth: 4, borderEndWidth: 4, borderRadius: 1 },
   value: { flexShrink: 0 },

@@ -15,7 +15,7 @@ interface CrosshairOverlayProps {
   geometry: ChartGeometry;
 }
 
-/** A drag belongs to the crosshair when it moves this far sideways before it moves this far down. */
+/** The pan activates at this horizontal offset, unless it first fails at this vertical offset. */
 const ACTIVATION_DISTANCE = 6;
 const SCROLL_DISTANCE = 10;
 

@@ -10,9 +10,12 @@ import { TONES } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { FAST_EMA_PERIOD, SLOW_EMA_PERIOD } from '@/constants/rules';
 import { useLocale } from '@/hooks/useLocale';
+import { useReadings } from '@/hooks/useReadings';
 import { useColors } from '@/hooks/useTheme';
 import type { TrendRow } from '@/lib/gauges/trend';
+import { formatPrice } from '@/lib/i18n/figures';
 import { joinLabel } from '@/lib/i18n/joinText';
+import { describeStaleFund } from '@/lib/i18n/statusText';
 
 interface FundRowProps {
   row: TrendRow;
@@ -26,15 +29,17 @@ const LIGHT_MARGIN = 10;
 
 export function FundRow({ row, emaColumnWidth, onPress }: FundRowProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatSignedPercentage } = useLocale();
+  const locale = useLocale();
+  const { series } = useReadings();
   const colors = useColors();
 
   const { symbol, light } = row;
   const { tone, icon } = LIGHT_APPEARANCE[light];
-  const close = formatNumber(row.close, 2);
-  const change = formatSignedPercentage(row.changePct, 2);
-  const fastValue = formatNumber(row.ema9, 2);
-  const slowValue = formatNumber(row.ema21, 2);
+  const staleText = describeStaleFund(locale, series, 'trend', symbol);
+  const close = formatPrice(locale, row.close);
+  const change = locale.formatSignedPercentage(row.changePct, 2);
+  const fastValue = formatPrice(locale, row.ema9);
+  const slowValue = formatPrice(locale, row.ema21);
   const emas = [
     { period: FAST_EMA_PERIOD, text: fastValue },
     { period: SLOW_EMA_PERIOD, text: slowValue },
@@ -45,6 +50,7 @@ export function FundRow({ row, emaColumnWidth, onPress }: FundRowProps) {
       aria-label={joinLabel([
         t('trend.rowLabel', { symbol, close, change, fastValue, slowValue }),
         t(`trend.light.${light}`),
+        staleText,
       ])}
       accessibilityHint={t('gauges.hint')}
       onPress={onPress}
@@ -81,9 +87,9 @@ export function FundRow({ row, emaColumnWidth, onPress }: FundRowProps) {
           ))}
       </Row>
       {emaColumnWidth === null && (
-        <Row gap={SPACING.md} isWrapping style={styles.emaLine}>
+        <Row gap={SPACING.md} isWrapping style={styles.indentedLine}>
           {emas.map(({ period, text }) => (
-            <Row key={period} gap={SPACING.xs}>
+            <Row key={period} gap={6}>
               <Caption>{t('trend.ema', { period })}</Caption>
               <Caption color="text" isTabular>
                 {text}
@@ -91,6 +97,11 @@ export function FundRow({ row, emaColumnWidth, onPress }: FundRowProps) {
             </Row>
           ))}
         </Row>
+      )}
+      {staleText !== null && (
+        <Caption color="caution" style={styles.indentedLine}>
+          {staleText}
+        </Caption>
       )}
     </Touchable>
   );
@@ -107,5 +118,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   name: { flex: 1, paddingEnd: SPACING.xs },
-  emaLine: { paddingStart: LIGHT_SIZE + LIGHT_MARGIN },
+  indentedLine: { paddingStart: LIGHT_SIZE + LIGHT_MARGIN },
 });

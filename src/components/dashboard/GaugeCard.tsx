@@ -6,7 +6,6 @@ import { ScoreTag } from '@/components/readings/ScoreTag';
 import { UnavailableRow } from '@/components/readings/UnavailableRow';
 import { AccessoryRow } from '@/components/ui/AccessoryRow';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Inset } from '@/components/ui/Inset';
 import { Row } from '@/components/ui/Row';
@@ -71,14 +70,17 @@ export function GaugeCard({ gauge, onOpenDetail, children }: GaugeCardProps) {
               <Row gap={SPACING.xs} isWrapping>
                 {isStale && <Tag label={t('states.stale')} tone="caution" icon="time" />}
                 <ScoreTag score={score} />
-                <Icon name="chevron-forward" size={20} />
               </Row>
             }
+            hasChevron
           />
         </Touchable>
         {score === null && (
           <Inset style={styles.unavailable}>
-            <UnavailableRow status={status} />
+            <UnavailableRow
+              status={status}
+              showsSymbols={status.symbols.length < GAUGE_INPUTS[gauge].length}
+            />
           </Inset>
         )}
         {children}
@@ -89,5 +91,5 @@ export function GaugeCard({ gauge, onOpenDetail, children }: GaugeCardProps) {
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  unavailable: { paddingVertical: 6 },
+  unavailable: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
 });

@@ -9,10 +9,12 @@ import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { TONES } from '@/constants/colors';
 import { useLocale } from '@/hooks/useLocale';
+import { useReadings } from '@/hooks/useReadings';
 import { classifyMacd, type MomentumReading } from '@/lib/gauges/momentum';
 import { describeCross } from '@/lib/i18n/readingText';
 import { formatRsi } from '@/lib/i18n/figures';
 import { joinLabel } from '@/lib/i18n/joinText';
+import { describeStaleFund } from '@/lib/i18n/statusText';
 import { RsiMeter } from './RsiMeter';
 
 interface MomentumRowProps {
@@ -23,6 +25,7 @@ interface MomentumRowProps {
 export function MomentumRow({ reading, onPress }: MomentumRowProps) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const { series } = useReadings();
 
   const macdState = classifyMacd(reading.hist);
   const { icon, tone } = MACD_APPEARANCE[macdState];
@@ -30,10 +33,18 @@ export function MomentumRow({ reading, onPress }: MomentumRowProps) {
   const bandText = t(`momentum.band.${reading.rsiBand}`);
   const macdText = t(`momentum.macd.${macdState}`);
   const crossText = describeCross(locale, reading);
+  const staleText = describeStaleFund(locale, series, 'momentum', reading.symbol);
 
   return (
     <Touchable
-      aria-label={joinLabel([reading.symbol, `RSI ${rsiText}`, bandText, macdText, crossText])}
+      aria-label={joinLabel([
+        reading.symbol,
+        `RSI ${rsiText}`,
+        bandText,
+        macdText,
+        crossText,
+        staleText,
+      ])}
       accessibilityHint={t('gauges.hint')}
       onPress={onPress}
     >
@@ -55,6 +66,7 @@ export function MomentumRow({ reading, onPress }: MomentumRowProps) {
             {macdText}
           </AppText>
           <Caption>{crossText}</Caption>
+          {staleText !== null && <Caption color="caution">{staleText}</Caption>}
         </View>
       </Row>
     </Touchable>

@@ -48,9 +48,12 @@ export function YieldSummary({ tenor, headline, tag, caption }: YieldSummaryProp
       <View style={[styles.text, { width: textWidth }]}>
         <Row isWrapping>
           <AppText variant={fitsLargeHeadline ? 'value' : 'title'}>{headline}</AppText>
-          <Tag {...tag} />
+          {fitsLargeHeadline && <Tag {...tag} />}
         </Row>
-        <Caption>{caption}</Caption>
+        <Row isWrapping>
+          {!fitsLargeHeadline && <Tag {...tag} />}
+          <Caption>{caption}</Caption>
+        </Row>
       </View>
       <Sparkline spec={spec} width={isStacked ? cardWidth : cardWidth - textWidth} />
     </View>

@@ -23,8 +23,11 @@ export function PairPanel({ instrument, crosshair }: PanelProps<FundSymbol>) {
     [dates, series, pair],
   );
 
+  const { symbol, newestDate } =
+    series[instrument === pair.capSymbol ? pair.equalSymbol : pair.capSymbol];
+  const endsEarlier = newestDate !== null && newestDate < getItem(dates, -1);
+
   if (!spec) {
-    const symbol = instrument === pair.capSymbol ? pair.equalSymbol : pair.capSymbol;
     return (
       <InfoCard
         icon="unlink"
@@ -38,7 +41,14 @@ export function PairPanel({ instrument, crosshair }: PanelProps<FundSymbol>) {
     <ChartPanel
       chartId="pair"
       title={t('detail.pairTitle')}
-      badge={<Caption>{t('detail.rebased')}</Caption>}
+      badge={
+        <>
+          <Caption>{t('detail.rebased')}</Caption>
+          {endsEarlier && (
+            <Caption color="caution">{`${locale.embedText(symbol)} · ${t('states.lastSavedClose', { date: locale.formatSessionDate(newestDate, 'weekdayMonthDay') })}`}</Caption>
+          )}
+        </>
+      }
       legend={[
         { name: pair.capSymbol, line: spec.primary },
         { name: pair.equalSymbol, line: getItem(spec.overlays, 0) },

@@ -13,7 +13,7 @@ import type { PanelProps } from './panelProps';
 
 export function RsiPanel({ bars, range, crosshair }: PanelProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useLocale();
+  const { embedText, formatNumber } = useLocale();
   const spec = useMemo(() => createRsiChart(bars, range), [bars, range]);
   const index = useSelectedIndex(crosshair);
   const rsi = spec.primary.values[index] ?? null;
@@ -24,7 +24,7 @@ export function RsiPanel({ bars, range, crosshair }: PanelProps) {
       chartId="rsi"
       title="RSI"
       badge={band && <Tag label={t(`momentum.band.${band}`)} tone={RSI_TONES[band]} />}
-      legend={[{ name: `RSI ${formatNumber(RSI_PERIOD, 0)}`, line: spec.primary }]}
+      legend={[{ name: embedText(`RSI ${formatNumber(RSI_PERIOD, 0)}`), line: spec.primary }]}
       formatValue={formatRsi}
       spec={spec}
       crosshair={crosshair}

@@ -30,7 +30,7 @@ export function ProRows({ onOpenPro }: ProRowsProps) {
           icon="sparkles"
           title={t('pro.upgrade')}
           subtitle={t('pro.oneTime')}
-          trailing={<Icon name="chevron-forward" />}
+          hasChevron
           onPress={onOpenPro}
         />
       )}

@@ -9,19 +9,22 @@ import { RetryButton } from './RetryButton';
 
 interface UnavailableRowProps {
   status: GaugeStatus;
+  /** Names the unavailable symbols, for a card that still shows the others. */
+  showsSymbols?: boolean;
 }
 
 /** Says why a gauge or a series is unavailable, and offers Retry. */
-export function UnavailableRow({ status }: UnavailableRowProps) {
+export function UnavailableRow({ status, showsSymbols = false }: UnavailableRowProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const now = useCurrentMinute();
   const isTooShort = status.state === 'insufficientHistory';
+  const reason = t(isTooShort ? 'states.insufficientHistory' : 'states.sourceUnavailable');
   return (
     <AccessoryRow
       leading={<Icon name={isTooShort ? 'hourglass-outline' : 'unlink'} size={22} />}
       titleVariant="label"
-      title={t(isTooShort ? 'states.insufficientHistory' : 'states.sourceUnavailable')}
+      title={[reason, ...(showsSymbols ? status.symbols : [])].join(' · ')}
       subtitle={
         isTooShort
           ? t('states.insufficientHistoryBody')

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ProRows } from '@/components/pro/ProRows';
 import { Caption } from '@/components/ui/Caption';
-import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SheetHeader } from '@/components/ui/SheetHeader';
@@ -30,7 +29,7 @@ export function SettingsContent({ onOpenPro, onOpenNotes }: SettingsContentProps
           icon="server"
           title={t('notes.title')}
           subtitle={t('notes.closesTitle')}
-          trailing={<Icon name="chevron-forward" />}
+          hasChevron
           onPress={onOpenNotes}
         />
       </ListGroup>

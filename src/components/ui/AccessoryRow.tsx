@@ -5,6 +5,7 @@ import { TEXT_VARIANTS } from '@/constants/typography';
 import { estimateLongestWordWidth, estimateTextWidth } from '@/lib/i18n/estimateTextWidth';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
+import { Icon } from './Icon';
 import { Row } from './Row';
 
 interface AccessoryRowProps {
@@ -13,6 +14,8 @@ interface AccessoryRowProps {
   titleVariant?: keyof typeof TITLE_WEIGHTS;
   subtitle?: string | null;
   trailing?: ReactNode;
+  /** Marks a row that opens something. Unlike `trailing`, it never wraps. */
+  hasChevron?: boolean;
 }
 
 const TITLE_WEIGHTS = { heading: 'semibold', body: 'medium', label: 'semibold' } as const;
@@ -27,6 +30,7 @@ export function AccessoryRow({
   titleVariant = 'body',
   subtitle,
   trailing,
+  hasChevron = false,
 }: AccessoryRowProps) {
   const { fontScale } = useWindowDimensions();
   const { fontSize } = TEXT_VARIANTS[titleVariant];
@@ -48,11 +52,17 @@ export function AccessoryRow({
         </View>
         {trailing}
       </Row>
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={20} />
+        </View>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  chevron: { marginStart: -SPACING.sm },
   text: { flexGrow: 1, flexShrink: 1 },
 });

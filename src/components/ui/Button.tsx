@@ -27,8 +27,10 @@ export function Button({ label, onPress, variant = 'primary', isBusy = false }: 
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
-      onPress={onPress}
+      // A `disabled` button would pass the tap on to the card around it.
+      onPress={() => {
+        if (!isBusy) onPress();
+      }}
       style={selectStyles(styles, 'button', { primary: variant === 'primary', inline: isInline })}
     >
       {isBusy && <ActivityIndicator color={colors[LABEL_COLORS[variant]]} />}

@@ -12,6 +12,7 @@ interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -21,6 +22,7 @@ export function ListRow({
   title,
   subtitle,
   trailing,
+  hasChevron,
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
@@ -35,6 +37,7 @@ export function ListRow({
       title={title}
       subtitle={subtitle}
       trailing={trailing}
+      hasChevron={hasChevron}
     />
   );
   return onPress ? (

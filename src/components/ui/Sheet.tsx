@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_SHEET_WIDTH, SHEET_PADDING, SPACING } from '@/constants/layout';
@@ -32,7 +32,8 @@ export function Sheet({ contentKey, isDismissible, onDismiss, children }: SheetP
   const modalRef = useRef<BottomSheetModal>(null);
 
   // A sheet that is presented before the first layout can stay invisible.
-  const [hasLayout, setHasLayout] = useState(false);
+  const [screenHeight, setScreenHeight] = useState(0);
+  const hasLayout = screenHeight > 0;
   useEffect(() => {
     if (hasLayout) modalRef.current?.present();
   }, [hasLayout]);
@@ -44,7 +45,8 @@ export function Sheet({ contentKey, isDismissible, onDismiss, children }: SheetP
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior={isDismissible ? 'close' : 'none'}
-        accessible={isDismissible}
+        // TalkBack cannot activate the backdrop, which has a tap gesture and no click action.
+        accessible={isDismissible && Platform.OS === 'ios'}
         accessibilityLabel={t('common.dismiss')}
         accessibilityHint={t('common.dismissHint')}
       />
@@ -53,7 +55,11 @@ export function Sheet({ contentKey, isDismissible, onDismiss, children }: SheetP
   );
 
   return (
-    <View testID="sheet-anchor" style={styles.anchor} onLayout={() => setHasLayout(true)}>
+    <View
+      testID="sheet-anchor"
+      style={styles.anchor}
+      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
+    >
       <BottomSheetModal
         ref={modalRef}
         accessible={false}
@@ -65,7 +71,9 @@ export function Sheet({ contentKey, isDismissible, onDismiss, children }: SheetP
         // The content's pan gesture would take drags from the iOS language wheel.
         enableContentPanningGesture={false}
         enableOverDrag={false}
-        topInset={insets.top + SPACING.md}
+        topInset={insets.top}
+        // After a rotation the library ignores a target position of 0, so the sheet stops short of it.
+        maxDynamicContentSize={screenHeight - insets.top - SPACING.md}
         style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}

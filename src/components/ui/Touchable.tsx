@@ -6,7 +6,12 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { PRESS_DURATION_MS, PRESSED_OPACITY, PRESSED_SCALE } from '@/constants/motion';
+import {
+  PRESS_DELAY_MS,
+  PRESS_DURATION_MS,
+  PRESSED_OPACITY,
+  PRESSED_SCALE,
+} from '@/constants/motion';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -32,6 +37,8 @@ export function Touchable({ style, accessible = true, ...pressableProps }: Touch
       accessible={accessible}
       focusable={accessible}
       role={accessible ? 'button' : undefined}
+      // Without a delay, the touch that starts a scroll would dim the control under it.
+      unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={() => animatePress(1)}
       onPressOut={() => animatePress(0)}
       {...pressableProps}

@@ -27,11 +27,16 @@ export function useClosesQuery() {
   }, [quoteSource, refetch]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
+    async function refreshIfDue() {
       const lastAttemptAt = series.getCaches().SPY.lastAttemptAt ?? 0;
       // The absolute value keeps a clock that was set back from blocking refreshes.
       const isDue = Math.abs(clock.getTime() - lastAttemptAt) >= MIN_FOREGROUND_INTERVAL_MS;
-      if (appState === 'active' && isDue) void refreshCloses();
+      if (isDue) await refreshCloses();
+    }
+
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // The first call can join a refresh that was suspended in the background and is outdated.
+      if (appState === 'active') void refreshIfDue().then(refreshIfDue);
     });
     return () => subscription.remove();
   }, [clock, series, refreshCloses]);

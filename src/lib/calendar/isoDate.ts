@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
+import { memoizeByKey } from '@/lib/collections';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and string order is date order. */
 export type IsoDate = string;
@@ -37,9 +38,8 @@ export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
   return formatISO(addDays(toLocalDate(date), dayCount), { representation: 'date' });
 }
 
-export function getDayOfWeek(date: IsoDate): number {
-  return new Date(date).getUTCDay();
-}
+// Every series of a refresh has the same dates, so each date is parsed once.
+export const getDayOfWeek = memoizeByKey((date: IsoDate) => new Date(date).getUTCDay());
 
 export function isWeekend(date: IsoDate): boolean {
   const dayOfWeek = getDayOfWeek(date);

@@ -7,6 +7,8 @@ export interface GaugeStatus {
   /** The oldest of the newest bar dates of the inputs that cause `state`. */
   date: IsoDate | null;
   lastAttemptAt: number | null;
+  /** The symbols of the inputs that cause `state`. */
+  symbols: string[];
 }
 
 /** Explains how current a gauge is, or why it has no score, from its input series. */
@@ -17,15 +19,21 @@ export function getGaugeStatus(inputs: readonly SeriesState[], hasScore: boolean
       ? createStatus('stale', staleInputs)
       : createStatus('current', inputs);
   }
-  const failedInputs = inputs.filter(
-    (series) => !isAvailable(series) && series.unavailableReason !== 'tooShort',
+  const unavailableInputs = inputs.filter((series) => !isAvailable(series));
+  const failedInputs = unavailableInputs.filter(
+    (series) => series.unavailableReason !== 'tooShort',
   );
   return failedInputs.length > 0
     ? createStatus('sourceUnavailable', failedInputs)
-    : createStatus('insufficientHistory', inputs);
+    : createStatus('insufficientHistory', unavailableInputs);
 }
 
 function createStatus(state: GaugeStatus['state'], inputs: readonly SeriesState[]): GaugeStatus {
   const dates = inputs.flatMap((series) => series.newestDate ?? []).sort();
-  return { state, date: dates[0] ?? null, lastAttemptAt: inputs[0]?.lastAttemptAt ?? null };
+  return {
+    state,
+    date: dates[0] ?? null,
+    lastAttemptAt: inputs[0]?.lastAttemptAt ?? null,
+    symbols: inputs.map((series) => series.symbol),
+  };
 }

@@ -36,6 +36,7 @@ export interface TwoYearReading {
   fallbackName: string | null;
 }
 
+/** Each tenor has the other's fields as null, because `npm run readings` prints one record shape. */
 export type YieldReading = TenYearReading | TwoYearReading;
 
 export const DIRECTION_SCORES: Record<YieldDirection, number> = {

@@ -2,6 +2,7 @@ import type { FundPair } from '@/constants/instruments';
 import type { IsoDate } from '@/lib/calendar/isoDate';
 import type { ChartLine, ChartSpec } from '@/lib/charts/chartSpec';
 import { getItem } from '@/lib/collections';
+import { getLatestValue } from '@/lib/indicators/values';
 import type { AppLocale } from './createLocale';
 import { formatRebasedValue } from './figures';
 
@@ -15,7 +16,7 @@ export function summarizeChart(
   dates: readonly IsoDate[],
   formatValue: ValueFormatter,
 ): string {
-  const values = listValues(primary);
+  const values = primary.values.filter((value) => value !== null);
   return locale.t('detail.chartSummary', {
     name,
     startDate: formatStartDate(locale, primary, dates),
@@ -33,18 +34,18 @@ export function summarizePairChart(
   { primary, overlays }: ChartSpec,
   dates: readonly IsoDate[],
 ): string {
+  const equalLine = getItem(overlays, 0);
+  const endIndex = dates.findLastIndex(
+    (_, index) => primary.values[index] !== null && equalLine.values[index] !== null,
+  );
   const formatEndValue = (line: ChartLine) =>
-    formatRebasedValue(locale, getItem(listValues(line), -1));
+    formatRebasedValue(locale, getLatestValue(line.values.slice(0, endIndex + 1)));
   return locale.t('detail.pairSummary', {
     ...pair,
     startDate: formatStartDate(locale, primary, dates),
     capValue: formatEndValue(primary),
-    equalValue: formatEndValue(getItem(overlays, 0)),
+    equalValue: formatEndValue(equalLine),
   });
-}
-
-function listValues(line: ChartLine): number[] {
-  return line.values.filter((value) => value !== null);
 }
 
 function formatStartDate(locale: AppLocale, line: ChartLine, dates: readonly IsoDate[]): string {

@@ -30,7 +30,7 @@ export function createLocale(language: Language) {
   const embedText = (text: string) => (isRightToLeft ? isolateText(text) : text);
 
   const i18n = createI18n(language, (value) =>
-    embedText(INTEGER_PATTERN.test(value) ? localizeDigits(value) : value),
+    INTEGER_PATTERN.test(value) ? localizeDigits(value) : embedText(value),
   );
   const t = i18n.getFixedT(language);
   const dateLocale = DATE_LOCALE_LOADERS[language]();

@@ -1,6 +1,7 @@
-/** Generous advance widths in em. The first matching pattern applies. */
+/** Advance widths in em, rounded up. The first matching pattern applies. */
 const CHARACTER_WIDTHS: readonly [pattern: RegExp, em: number][] = [
   [/[\u2066-\u2069]/, 0], // Directional isolates
+  [/[\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]/, 0], // Thai combining marks
   [/[\s.,:'ijl]/, 0.3],
   [/[frt]/, 0.4],
   [/[mwMWжмфшщыюЖМФШЩЮ]/, 0.92],

@@ -1,5 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { GAUGE_INPUTS, type FundSymbol, type Gauge } from '@/constants/instruments';
 import { getMarketStatus } from '@/lib/calendar/marketHours';
+import type { InstrumentSeries } from '@/lib/gauges/computeGauges';
 import type { GaugeStatus } from '@/lib/gauges/gaugeStatus';
 import type { AppLocale } from './createLocale';
 
@@ -20,6 +22,22 @@ export function describeStatusDate(
   const date = formatSessionDate(status.date, 'weekdayMonthDay');
   if (status.state === 'stale') return t('common.asOf', { date });
   return status.state === 'sourceUnavailable' ? t('states.lastSavedClose', { date }) : null;
+}
+
+/** Dates one stale fund of `gauge`. Returns null when the card's own date applies to all its funds. */
+export function describeStaleFund(
+  { t, formatSessionDate }: AppLocale,
+  series: InstrumentSeries,
+  gauge: Gauge,
+  symbol: FundSymbol,
+): string | null {
+  const { status, newestDate } = series[symbol];
+  const isUniform = GAUGE_INPUTS[gauge].every(
+    (input) => series[input].status === status && series[input].newestDate === newestDate,
+  );
+  if (status !== 'stale' || newestDate === null || isUniform) return null;
+  const date = formatSessionDate(newestDate, 'weekdayMonthDay');
+  return `${t('states.stale')} · ${t('common.asOf', { date })}`;
 }
 
 export function describeLastAttempt(

@@ -3,7 +3,7 @@ import { compareNumbers } from '@/lib/arithmetic';
 import { computeEma } from './ema';
 import type { IndicatorValues } from './values';
 
-export interface MacdValues {
+interface MacdValues {
   macd: IndicatorValues;
   signal: IndicatorValues;
   histogram: IndicatorValues;

@@ -26,7 +26,7 @@ export interface SeriesCache {
 
 export type SeriesCaches = Record<SeriesId, SeriesCache>;
 
-export type UnavailableReason = 'noBars' | 'tooOld' | 'tooShort';
+type UnavailableReason = 'noBars' | 'tooOld' | 'tooShort';
 
 /** A SeriesCache as of one session: `bars` has none after it, and `status` is current. */
 export interface SeriesState extends SeriesCache {

@@ -8,6 +8,7 @@ const MAX_EXCERPT_LENGTH = 80;
 
 const TIME_SUFFIX_PATTERN = /^[T ]\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}(:?\d{2})?)?$/;
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
+const WHITESPACE_OR_CONTROL = /[\s\p{Control}]+/gu;
 const MISSING_CLOSES: readonly unknown[] = [undefined, null, '', '.'];
 
 // Rows are checked by parseDate and parseClose: a zod schema for each row is too slow on Hermes.
@@ -33,7 +34,10 @@ export function parseResponse(symbol: string, body: string): Bar[] {
     throw new FormatError(`row count must be between 1 and ${MAX_ROW_COUNT}`, symbol, rows.length);
   }
 
-  const source = response.data.source.trim().slice(0, MAX_SOURCE_LENGTH);
+  const source = response.data.source
+    .slice(0, MAX_SOURCE_LENGTH)
+    .replace(WHITESPACE_OR_CONTROL, ' ')
+    .trim();
   const bars: Bar[] = [];
   for (const row of rows) {
     if (!isObject(row)) throw new FormatError('row must be an object', symbol, row);

@@ -14,7 +14,7 @@ interface SeriesRepositoryOptions {
   onWriteError: (error: unknown) => void;
 }
 
-export interface SeriesRepository {
+interface SeriesRepository {
   getCaches(): SeriesCaches;
   /** Fetches and stores every series. A call during a running refresh joins that refresh. */
   refreshCaches(source: QuoteSource): Promise<SeriesCaches>;

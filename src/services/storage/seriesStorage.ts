@@ -22,7 +22,7 @@ export function readSeriesCaches(storage: KeyValueStorage, fallbackSymbol: strin
 }
 
 /**
- * Each series has its own record, so that a corrupt one costs no other. The write-ahead journal makes
+ * Each series has its own record, so corruption is limited to one series. The write-ahead journal makes
  * the set atomic: an interrupted write never leaves today's series mixed with yesterday's.
  */
 export function writeSeriesCaches(storage: KeyValueStorage, caches: SeriesCaches): void {
