@@ -74,7 +74,7 @@ test('the sheet gives the reason for each score', async () => {
     'Index Trend, Score +2, 4 green, 0 amber, 0 red: +2.',
     expect.stringMatching(/^10-Year Yield, Score −1, The yield closed [\d.]+ bp above its mean\.$/),
     expect.stringMatching(/^2-Year Yield, Score −2, Moved \+\d+ bp: tightening risk\.$/),
-    'Momentum, Score 0, SPY MACD was above signal. SPY was overbought. QQQ MACD was above signal. QQQ was overbought.',
+    'Momentum, Score 0, SPY MACD was above signal. SPY was overbought.\nQQQ MACD was above signal. QQQ was overbought.',
   ]);
 });
 

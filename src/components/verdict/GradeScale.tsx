@@ -55,7 +55,11 @@ export function GradeScale({ currentGrade }: GradeScaleProps) {
             accessible
             aria-label={joinLabel([name, threshold])}
             aria-selected={isCurrent}
-            style={[styles.item, fitsTiles ? styles.tile : styles.listRow]}
+            style={[
+              styles.item,
+              fitsTiles ? styles.tile : styles.listRow,
+              isCurrent && { borderColor: GRADE_COLORS[grade].gradient[0] },
+            ]}
           >
             {isCurrent && <GradientFill colors={GRADE_COLORS[grade].gradient} />}
             <Icon name={GRADE_ICONS[grade]} size={24} color={color} />

@@ -63,10 +63,11 @@ function describeTrendScore(
 }
 
 function describeMomentumScore({ t }: AppLocale, { momentumReadings }: GaugeReadings): string {
-  return joinSentences(
-    momentumReadings.flatMap(({ symbol, hist, rsiBand }) => [
+  const fundLines = momentumReadings.map(({ symbol, hist, rsiBand }) =>
+    joinSentences([
       t(`explanation.macd.${classifyMacd(hist)}`, { symbol }),
       rsiBand === 'overbought' && t('explanation.overbought', { symbol }),
     ]),
   );
+  return fundLines.join('\n');
 }

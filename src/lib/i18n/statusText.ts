@@ -9,7 +9,7 @@ export function describeMarketStatus({ t, formatTime }: AppLocale, now: number):
   const { phase, nextCloseTime, isNextCloseEarly } = getMarketStatus(now);
   const closeKind = isNextCloseEarly ? 'earlyClose' : 'regularClose';
   return t(`marketStatus.${closeKind}.${phase}`, {
-    time: formatTime(nextCloseTime, 'weekdayTime'),
+    time: preventLineBreaks(formatTime(nextCloseTime, 'weekdayTime')),
   });
 }
 
@@ -46,8 +46,12 @@ export function describeLastAttempt(
   now: number,
 ): string | null {
   if (lastAttemptAt === null) return null;
-  const time = formatTime(lastAttemptAt, 'time');
+  const time = preventLineBreaks(formatTime(lastAttemptAt, 'time'));
   return isSameDay(lastAttemptAt, now)
     ? t('states.lastAttemptToday', { time })
     : t('states.lastAttemptOn', { date: formatTime(lastAttemptAt, 'monthDay'), time });
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }

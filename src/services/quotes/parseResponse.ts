@@ -8,7 +8,7 @@ const MAX_EXCERPT_LENGTH = 80;
 
 const TIME_SUFFIX_PATTERN = /^[T ]\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}(:?\d{2})?)?$/;
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
-const WHITESPACE_OR_CONTROL = /[\s\p{Control}]+/gu;
+const WHITESPACE_OR_CONTROL = /[\s\x00-\x1F]+/g;
 const MISSING_CLOSES: readonly unknown[] = [undefined, null, '', '.'];
 
 // Rows are checked by parseDate and parseClose: a zod schema for each row is too slow on Hermes.
