@@ -25,6 +25,8 @@ function createPlatformProject(platform) {
 /** A *.test.ts file runs once, in Node. A *.test.tsx file runs as iOS and as Android. */
 module.exports = {
   testTimeout: 60_000,
+  // Whole-app suites grow a worker to 2 GB, and Jest then warns that it is slow to exit.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       ...sharedConfig,

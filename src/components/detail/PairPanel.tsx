@@ -26,6 +26,9 @@ export function PairPanel({ instrument, crosshair }: PanelProps<FundSymbol>) {
   const { symbol, newestDate } =
     series[instrument === pair.capSymbol ? pair.equalSymbol : pair.capSymbol];
   const endsEarlier = newestDate !== null && newestDate < getItem(dates, -1);
+  const endDateText =
+    endsEarlier &&
+    t('states.lastSavedClose', { date: locale.formatSessionDate(newestDate, 'weekdayMonthDay') });
 
   if (!spec) {
     return (
@@ -44,8 +47,8 @@ export function PairPanel({ instrument, crosshair }: PanelProps<FundSymbol>) {
       badge={
         <>
           <Caption>{t('detail.rebased')}</Caption>
-          {endsEarlier && (
-            <Caption color="caution">{`${locale.embedText(symbol)} · ${t('states.lastSavedClose', { date: locale.formatSessionDate(newestDate, 'weekdayMonthDay') })}`}</Caption>
+          {endDateText && (
+            <Caption color="caution">{`${locale.embedText(symbol)} · ${endDateText}`}</Caption>
           )}
         </>
       }
