@@ -90,7 +90,11 @@ const DETAIL_STATES: Record<string, ScreenState> = {
 };
 
 export const SHEET_STATES = {
-  welcome: { settings: { disclaimerAcceptedAt: null } },
+  welcome: {
+    settings: { disclaimerAcceptedAt: null },
+    // A trial click waits until the sheet has stopped moving.
+    navigate: (page) => page.getByText('Welcome to Afterbell').click({ trial: true }),
+  },
   verdict: { navigate: (page) => page.getByTestId('verdict-banner').click() },
   'verdict-scaled': {
     scenario: TEN_YEAR_REFUSED,
