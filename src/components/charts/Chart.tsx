@@ -85,12 +85,7 @@ export const Chart = memo(function Chart({ spec, geometry }: ChartProps) {
         </>
       )}
       {spec.overlays.map((overlay, index) => (
-        <Path
-          key={overlay.color}
-          testID="overlay-line"
-          d={geometry.overlayPaths[index]}
-          {...getLineProps(overlay)}
-        />
+        <Path key={overlay.color} d={geometry.overlayPaths[index]} {...getLineProps(overlay)} />
       ))}
       <Path testID="primary-line" d={geometry.primaryPath} {...getLineProps(spec.primary)} />
       {marker && (

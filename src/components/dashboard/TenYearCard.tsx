@@ -5,6 +5,7 @@ import { Inset } from '@/components/ui/Inset';
 import { TONES } from '@/constants/colors';
 import { useLocale } from '@/hooks/useLocale';
 import { useReadings } from '@/hooks/useReadings';
+import { formatYield } from '@/lib/i18n/figures';
 import { describeDeviation } from '@/lib/i18n/readingText';
 import { GaugeCard, type OpenDetailProps } from './GaugeCard';
 import { YieldSummary } from './YieldSummary';
@@ -19,12 +20,12 @@ export function TenYearCard({ onOpenDetail }: OpenDetailProps) {
         <>
           <YieldSummary
             tenor="10Y"
-            headline={locale.formatPercentage(tenYear.value, 2)}
+            headline={formatYield(locale, tenYear.value)}
             tag={{
               label: t(`tenYear.direction.${tenYear.direction}`),
               ...DIRECTION_APPEARANCE[tenYear.direction],
             }}
-            caption={t('tenYear.meanValue', { value: locale.formatPercentage(tenYear.mean5, 2) })}
+            caption={t('tenYear.meanValue', { value: formatYield(locale, tenYear.mean5) })}
           />
           <Inset>
             <AppText variant="label">

@@ -3,7 +3,7 @@ import { PHASE_TONES } from '@/components/readings/appearance';
 import { YieldSource } from '@/components/readings/YieldSource';
 import { useLocale } from '@/hooks/useLocale';
 import { useReadings } from '@/hooks/useReadings';
-import { formatFittedMove } from '@/lib/i18n/figures';
+import { formatFittedMove, formatYield } from '@/lib/i18n/figures';
 import { GaugeCard, type OpenDetailProps } from './GaugeCard';
 import { YieldSummary } from './YieldSummary';
 
@@ -22,7 +22,7 @@ export function TwoYearCard({ onOpenDetail }: OpenDetailProps) {
               label: formatFittedMove(locale, twoYear.moveBp),
               tone: PHASE_TONES[twoYear.phase],
             }}
-            caption={t('twoYear.yieldValue', { value: locale.formatPercentage(twoYear.value, 2) })}
+            caption={t('twoYear.yieldValue', { value: formatYield(locale, twoYear.value) })}
           />
           <YieldSource tenor="2Y" />
         </>

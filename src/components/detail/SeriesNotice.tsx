@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UnavailableRow } from '@/components/readings/UnavailableRow';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +7,7 @@ import { SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
 import { useReadings } from '@/hooks/useReadings';
 import { getGaugeStatus } from '@/lib/gauges/gaugeStatus';
-import { describeStatusDate } from '@/lib/i18n/statusText';
+import { describeSeriesStatus } from '@/lib/i18n/statusText';
 import { isAvailable } from '@/lib/series/evaluateSeries';
 
 interface SeriesNoticeProps {
@@ -17,17 +16,14 @@ interface SeriesNoticeProps {
 
 /** Marks the charts of a stale or unavailable series. A current series has no notice. */
 export function SeriesNotice({ instrument }: SeriesNoticeProps) {
-  const { t } = useTranslation();
   const series = useReadings().series[instrument];
-  const status = getGaugeStatus([series], isAvailable(series));
-  const dateText = describeStatusDate(useLocale(), status);
-  const stateText = t(isAvailable(series) ? 'states.stale' : 'states.unavailable');
+  const statusText = describeSeriesStatus(useLocale(), series);
   return (
     <>
-      {dateText !== null && <Notice icon="time" text={`${stateText} · ${dateText}`} />}
+      {statusText !== null && <Notice icon="time" text={statusText} />}
       {!isAvailable(series) && (
         <Card style={styles.card}>
-          <UnavailableRow status={status} />
+          <UnavailableRow status={getGaugeStatus([series], false)} />
         </Card>
       )}
     </>

@@ -1,41 +1,29 @@
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { RadioOption, type RadioGroupProps } from './RadioOption';
+import { RadioOptions, type RadioGroupProps } from './RadioOptions';
 import { Row } from './Row';
 import { selectStyles } from './selectStyles';
 
-export function ChipGroup<Value extends string>({
-  label,
-  options,
-  selectedValue,
-  onSelect,
-}: RadioGroupProps<Value>) {
+export function ChipGroup<Value extends string>({ label, ...optionProps }: RadioGroupProps<Value>) {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} isWrapping style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === selectedValue;
-        return (
-          <RadioOption
-            key={option.value}
-            label={option.spokenLabel ?? option.label}
-            isSelected={isSelected}
-            onSelect={() => onSelect(option.value)}
-            style={selectStyles(styles, 'chip', { selected: isSelected })}
+      <RadioOptions
+        {...optionProps}
+        getStyle={(isSelected) => selectStyles(styles, 'chip', { selected: isSelected })}
+        renderContent={(option, isSelected) => (
+          <AppText
+            variant="label"
+            weight="semibold"
+            color={isSelected ? 'onAccentFill' : 'textSecondary'}
+            align="center"
+            style={styles.label}
           >
-            <AppText
-              variant="label"
-              weight="semibold"
-              color={isSelected ? 'onAccentFill' : 'textSecondary'}
-              align="center"
-              style={styles.label}
-            >
-              {option.label}
-            </AppText>
-          </RadioOption>
-        );
-      })}
+            {option.label}
+          </AppText>
+        )}
+      />
     </Row>
   );
 }

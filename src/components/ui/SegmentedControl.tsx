@@ -4,39 +4,32 @@ import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { RadioOption, type RadioGroupProps } from './RadioOption';
+import { RadioOptions, type RadioGroupProps } from './RadioOptions';
 import { Row } from './Row';
 import { selectStyles } from './selectStyles';
 
 export function SegmentedControl<Value extends string>({
   label,
-  options,
-  selectedValue,
-  onSelect,
+  ...optionProps
 }: RadioGroupProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === selectedValue;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        return (
-          <RadioOption
-            key={option.value}
-            label={option.spokenLabel ?? option.label}
-            isSelected={isSelected}
-            onSelect={() => onSelect(option.value)}
-            style={selectStyles(styles, 'segment', { selected: isSelected })}
-          >
+      <RadioOptions
+        {...optionProps}
+        getStyle={(isSelected) => selectStyles(styles, 'segment', { selected: isSelected })}
+        renderContent={(option, isSelected) => {
+          const color = isSelected ? 'accent' : 'textSecondary';
+          return (
             <Row gap={6} style={styles.content}>
               {option.icon && <Icon name={option.icon} size={15} color={color} />}
               <AppText variant="label" weight="semibold" color={color} align="center">
                 {option.label}
               </AppText>
             </Row>
-          </RadioOption>
-        );
-      })}
+          );
+        }}
+      />
     </View>
   );
 }

@@ -63,7 +63,7 @@ function useBillingMutation<Result extends string>(
   return {
     isPending: useIsMutating({ mutationKey }) > 0,
     startRequest: () => {
-      // A second tap can arrive before the re-render that disables the control.
+      // A second tap can arrive before the re-render that marks the control as busy.
       if (queryClient.isMutating({ mutationKey }) === 0) mutate();
     },
   };

@@ -41,7 +41,6 @@ export function createLocale(language: Language) {
   }
 
   return {
-    language,
     direction: isRightToLeft ? ('rtl' as const) : ('ltr' as const),
     usesSystemFont,
     i18n,

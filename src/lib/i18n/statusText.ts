@@ -2,7 +2,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { GAUGE_INPUTS, type FundSymbol, type Gauge } from '@/constants/instruments';
 import { getMarketStatus } from '@/lib/calendar/marketHours';
 import type { InstrumentSeries } from '@/lib/gauges/computeGauges';
-import type { GaugeStatus } from '@/lib/gauges/gaugeStatus';
+import { getGaugeStatus, type GaugeStatus } from '@/lib/gauges/gaugeStatus';
+import { isAvailable } from '@/lib/series/evaluateSeries';
+import type { SeriesState } from '@/lib/series/types';
 import type { AppLocale } from './createLocale';
 
 export function describeMarketStatus({ t, formatTime }: AppLocale, now: number): string {
@@ -24,9 +26,16 @@ export function describeStatusDate(
   return status.state === 'sourceUnavailable' ? t('states.lastSavedClose', { date }) : null;
 }
 
+/** Gives the state and date of a stale or unavailable series. Returns null when it has no date. */
+export function describeSeriesStatus(locale: AppLocale, series: SeriesState): string | null {
+  const dateText = describeStatusDate(locale, getGaugeStatus([series], isAvailable(series)));
+  const stateText = locale.t(isAvailable(series) ? 'states.stale' : 'states.unavailable');
+  return dateText === null ? null : `${stateText} · ${dateText}`;
+}
+
 /** Dates one stale fund of `gauge`. Returns null when the card's own date applies to all its funds. */
 export function describeStaleFund(
-  { t, formatSessionDate }: AppLocale,
+  locale: AppLocale,
   series: InstrumentSeries,
   gauge: Gauge,
   symbol: FundSymbol,
@@ -35,9 +44,7 @@ export function describeStaleFund(
   const isUniform = GAUGE_INPUTS[gauge].every(
     (input) => series[input].status === status && series[input].newestDate === newestDate,
   );
-  if (status !== 'stale' || newestDate === null || isUniform) return null;
-  const date = formatSessionDate(newestDate, 'weekdayMonthDay');
-  return `${t('states.stale')} · ${t('common.asOf', { date })}`;
+  return status === 'stale' && !isUniform ? describeSeriesStatus(locale, series[symbol]) : null;
 }
 
 export function describeLastAttempt(
